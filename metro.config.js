@@ -1,11 +1,11 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const literally = text => text.replace(/\W/g, '\\$&');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    // Dev data and build output. Anchored, as the project may itself lie under ~/.local.
+    blockList: new RegExp(`^${literally(path.join(__dirname, '.local'))}`),
+  },
+});
