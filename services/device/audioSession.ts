@@ -1,3 +1,5 @@
+import { oneAtATime } from '../timing';
+
 export const TICK_SECONDS = 0.1;
 
 export interface SessionHolder {
@@ -10,13 +12,7 @@ export interface SessionHolder {
 // iOS gives the app one audio session, and nitro-sound guards none of its calls
 // against another, so every change of hands waits its turn.
 let holder: SessionHolder | null = null;
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-function inTurn(step: () => Promise<void>): Promise<void> {
-  const turn = lastTurn.then(step, step);
-  lastTurn = turn;
-  return turn;
-}
+const inTurn = oneAtATime();
 
 async function closeHolder() {
   const leaving = holder;
