@@ -1,0 +1,133 @@
+import type { CallableInput } from '../../../domain/callables';
+import {
+  storedDetailsSchema,
+  type Debrief,
+  type Profile,
+} from '../../../domain/documents';
+import { Refusal } from '../../../domain/refusals';
+import type { Failure } from '../../../domain/status';
+import { hasEnoughSpeech, hear } from '../analysis';
+import { logError } from '../errors';
+import { recomputePatterns } from '../patterns/refreshPatterns';
+import type { Server } from '../server';
+import { debriefFolder, partsFolder, recordingPath } from './audioPaths';
+import { joinParts } from './joinParts';
+import {
+  chargeRun,
+  claimRun,
+  failRun,
+  finishRun,
+  Overtaken,
+  releaseRun,
+  RunFailure,
+  runOf,
+  saveTranscript,
+} from './run';
+import { writeUp } from './writeUp';
+
+const failAs =
+  (failure: Failure) =>
+  (error: unknown): never => {
+    logError(failure, error);
+    throw new RunFailure(failure);
+  };
+
+const isDeletion = (error: unknown) =>
+  error instanceof Refusal &&
+  (error.reason === 'deleted' || error.reason === 'account_closed');
+
+async function transcribe(server: Server, debrief: Debrief, file?: Uint8Array) {
+  const audio = file ?? (await server.audio.read(recordingPath(debrief)));
+  if (!audio) {
+    throw new RunFailure('unreadable_audio');
+  }
+  const details = storedDetailsSchema.parse(debrief);
+  const transcript = await hear(server.models, audio, details).catch(
+    failAs('transcription_failed'),
+  );
+  if (!hasEnoughSpeech(transcript, details)) {
+    throw new RunFailure('not_enough_speech');
+  }
+  return transcript;
+}
+
+async function runModels(server: Server, debrief: Debrief, file?: Uint8Array) {
+  const run = runOf(debrief);
+  const transcript =
+    debrief.transcript ?? (await transcribe(server, debrief, file));
+  const details = storedDetailsSchema.parse(
+    await saveTranscript(server, run, transcript),
+  );
+  const written = await writeUp(server.models, transcript, details).catch(
+    failAs('analysis_failed'),
+  );
+  await finishRun(server, run, written);
+}
+
+async function runToReady(server: Server, claimed: Debrief) {
+  const run = runOf(claimed);
+  const joined = claimed.audioPath
+    ? undefined
+    : await joinParts(server.audio, claimed);
+  if (joined === null) {
+    await releaseRun(server, run);
+    throw new Refusal('parts_missing');
+  }
+  const debrief = await chargeRun(server, run, joined?.fields);
+  if (!debrief.creditCharged) {
+    await releaseRun(server, run);
+    throw new Refusal('no_credit');
+  }
+
+  const removingParts = server.audio
+    .removeFolder(partsFolder(debrief))
+    .catch(error => logError('Joined parts were left behind', error));
+  await runModels(server, debrief, joined?.file).finally(() => removingParts);
+}
+
+/** Whether the debrief became ready. If not, it has been failed and refunded. */
+async function attempt(server: Server, claimed: Debrief) {
+  try {
+    await runToReady(server, claimed);
+    return true;
+  } catch (error) {
+    if (error instanceof Refusal || error instanceof Overtaken) {
+      throw error;
+    }
+    const isForeseen = error instanceof RunFailure;
+    if (!isForeseen) {
+      logError('A run broke off', error);
+    }
+    const failure = isForeseen ? error.failure : 'server_error';
+    await failRun(server, runOf(claimed), failure);
+    return false;
+  }
+}
+
+/** Also serves Retry. A failed run resolves: the app reads the outcome from the debrief. */
+export async function startAnalysis(
+  server: Server,
+  { authUserId: uid }: Profile,
+  { debriefId }: CallableInput<'startAnalysis'>,
+) {
+  const claimed = await claimRun(server, uid, debriefId);
+  if (!claimed) {
+    return;
+  }
+  try {
+    if (await attempt(server, claimed)) {
+      await recomputePatterns(server, uid).catch(error =>
+        logError('Patterns were not refreshed', error),
+      );
+    }
+  } catch (error) {
+    if (error instanceof Overtaken) {
+      return;
+    }
+    // The run may have stored the recording after the deletion cleared its folder.
+    if (isDeletion(error)) {
+      await server.audio.removeFolder(debriefFolder(claimed));
+    }
+    throw error;
+  }
+}
