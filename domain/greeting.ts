@@ -1,5 +1,6 @@
 import {
   formOfAddress,
+  isEastAsian,
   isInCapitals,
   isParticle,
   mayPrecedeName,
@@ -13,13 +14,14 @@ const PLACEHOLDER = '[Interviewer]';
 
 const ADDRESS =
   /<?(?:mailto:)?([^\s<>(),;:@]+)@[^\s<>(),;.]+\.[^\s<>(),;]+>?/gi;
-const LINK = /(?:https?:\/\/|www\.|linkedin\.com)\S*/gi;
+const QUOTED_SENDER = /"([^"]*)" ?</g;
+const CLUTTER = /(?:https?:\/\/|www\.|linkedin\.com)\S*| et al\b/gi;
 const PRONOUNS =
   /\b(?:she|he|they|ze|xe)(?: ?\/ ?(?:she|he|they|hers?|him|his|them|theirs?|[hz]ir|xem)\b)+/gi;
 const ASIDE = /[([{【][^)\]}】]*[)\]}】]?|["“«][^"”»]*["”»]/g;
 const ASIDE_MARK = '()';
-/** As in "Dr.Nwosu" and "sam.ortiz", but not "A.J." or "Ph.D". */
-const TIGHT_FULL_STOP = /\.(?=[^\s.,]{2})/g;
+/** As in "Dr.Nwosu" and "sam.ortiz", but not "A.J." or "M.Sc.". */
+const TIGHT_FULL_STOP = /[^\s.]{2}\.(?=[^\s.,]{2})/g;
 const CONJUNCTION = /[&+/、]| (?:[Aa]nd|AND|und|et|y|и) /;
 const LABEL_BREAK = / -|- |[–—|:•@]| · /;
 /** The first of two surnames, as in "García Ruiz, Ana". */
@@ -29,7 +31,7 @@ const SPANISH_SURNAME =
 /** What stands between two commas or conjunctions. */
 interface Entry {
   person: Person | null;
-  /** It holds a name and nothing else. */
+  /** Nothing marks it as a whole person: no title, role or script. */
   isBare: boolean;
   /** It ends in words that may run on: "Head of Trust" before "& Safety". */
   runsOn: boolean;
@@ -46,19 +48,22 @@ function entryIn(text: string): Entry {
   const endsInName = last === person?.names[person.names.length - 1];
   return {
     person,
-    isBare: endsInName && !text.includes(ASIDE_MARK),
+    isBare:
+      endsInName &&
+      !person?.title &&
+      !isEastAsian(last) &&
+      !text.includes(ASIDE_MARK),
     runsOn: !endsInName && !mayPrecedeName(last),
   };
 }
 
 const isLoneWord = ({ person, isBare }: Entry) =>
-  isBare && !person?.title && person?.names.length === 1;
+  isBare && person?.names.length === 1;
 
 function isSurnameAlone({ person, isBare }: Entry): boolean {
   const [first, ...others] = person?.names ?? [];
   return (
     isBare &&
-    !person?.title &&
     first !== undefined &&
     (others.length === 0 || isParticle(first) || SPANISH_SURNAME.test(first))
   );
@@ -69,6 +74,7 @@ function surnameFirst([first, second, ...others]: Entry[]): Person | null {
   if (
     !first?.person ||
     !second?.person ||
+    second.person.mayBeRole ||
     !isSurnameAlone(first) ||
     others.some(entry => entry.person)
   ) {
@@ -78,26 +84,36 @@ function surnameFirst([first, second, ...others]: Entry[]): Person | null {
   return { title, names: [...names, ...first.person.names] };
 }
 
-/** After a name, a lone word is more often a degree or an employer than a colleague. */
+/** As in "Sam Ortiz, CCRN", but not "PRIYA, TOM". */
+function isDegree({ names }: Person, holder?: Person | null): boolean {
+  const fullName = holder?.names ?? [];
+  return (
+    names.every(isInCapitals) &&
+    fullName.length > 1 &&
+    !fullName.every(isInCapitals)
+  );
+}
+
 function listed(groups: Entry[][]): Person[] {
   const entries = groups.flat();
-  const isList = groups.length > 1 || entries.filter(e => e.person).length > 2;
-  const people: Person[] = [];
-  entries.forEach((entry, position) => {
-    const [first] = people;
-    const isAcronym =
-      first &&
-      first.names.length > 1 &&
-      !first.names.every(isInCapitals) &&
-      entry.person?.names.every(isInCapitals);
-    const isDescription =
-      first &&
-      isLoneWord(entry) &&
-      (!isList || isAcronym || entries[position - 1]?.runsOn);
-    if (entry.person && !isDescription) {
-      people.push(entry.person);
+  const named = entries.filter(entry => entry.person);
+  const isList = groups.length > 1 || named.length > 2;
+
+  // A lone word after a name is as often a degree or an employer as a colleague.
+  function isColleague(entry: Entry, person: Person): boolean {
+    if (!isLoneWord(entry)) {
+      return !person.mayBeRole;
     }
-  });
+    const previous = entries[entries.indexOf(entry) - 1];
+    const opening = groups.find(group => group.includes(entry))?.[0];
+    return isList && !previous?.runsOn && !isDegree(person, opening?.person);
+  }
+
+  const people = named.flatMap((entry, position) =>
+    entry.person && (position === 0 || isColleague(entry, entry.person))
+      ? entry.person
+      : [],
+  );
   // A title with no name stands only in "Mr and Mrs Smith".
   return people.filter(
     (person, position) =>
@@ -107,8 +123,8 @@ function listed(groups: Entry[][]): Person[] {
 
 function peopleIn(text: string): Person[] {
   return text
-    .replace(TIGHT_FULL_STOP, '. ')
-    .split(';')
+    .replace(TIGHT_FULL_STOP, '$& ')
+    .split(/;[ ,]*/)
     .flatMap(part => {
       const groups = part
         .split(CONJUNCTION)
@@ -127,7 +143,10 @@ const namesInAddresses = (field: string): string[] =>
 /** The places where a name may be, the likeliest first. */
 function readingsOf(typed: string): string[] {
   const field = cleanLine(typed.normalize('NFKC')).replace(PRONOUNS, '');
-  const text = field.replace(ADDRESS, ';').replace(LINK, '');
+  const text = field
+    .replace(QUOTED_SENDER, '$1 <')
+    .replace(ADDRESS, ';')
+    .replace(CLUTTER, '');
   return [
     text.replace(ASIDE, ASIDE_MARK),
     (text.match(ASIDE) ?? []).join(';'),

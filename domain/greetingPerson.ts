@@ -1,13 +1,16 @@
 import {
   ALSO_NAMES,
   ALSO_SURNAMES,
+  FAMILY_NAMES_SAID_FIRST,
   FULL_TITLES,
   GIVEN_NAME_TITLES,
   GROUPS,
   JOBS,
   LEAD_INS,
+  LINKING_WORDS,
   OTHER_NON_NAMES,
   SHORT_TITLES,
+  SUFFIXES,
   SURNAME_PARTICLES,
   TWO_LETTER_SURNAMES,
 } from './greetingWords';
@@ -15,16 +18,24 @@ import {
 export interface Person {
   title?: string;
   names: string[];
+  /** "Sam Marketing" and "Platform Engineering" cannot be told apart. */
+  mayBeRole?: boolean;
 }
 
 // Kana, Han and Hangul. The family name comes first, and the given name alone
 // would be too familiar.
-const EAST_ASIAN = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+export const isEastAsian = (word = ''): boolean =>
+  /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/.test(word);
+
+const WORD = /\p{L}[\p{L}\p{M}\u200c\u200d.'’·・-]*/gu;
 // Latin, Greek and Cyrillic. Georgian has capitals, but never uses them in names.
 const USES_CAPITALS = /^[A-\u052f\u1e00-\u1fff]/;
 /** "A.J.", "TJ" and "aj", which people go by. */
 const PAIRED_INITIALS =
   /^(?:(?:[^.]\.){2,}|[^.]\.[^.]|[b-df-hj-np-tv-xz]{2}|[a-z]j)$/i;
+
+/** "Kim Min-jun", unlike "Kim Porter". */
+const KOREAN_NAME = /^(?:kim|lee|jung|kang|cho) \w{2,5}-\w{2,5}$/i;
 
 const keyOf = (word: string) => word.toLowerCase().replace(/[.'’]/g, '');
 
@@ -34,36 +45,52 @@ const among =
     lists.some(list => list.has(keyOf(word)));
 
 const orPlural =
-  (isListed: (word: string) => boolean) =>
+  (...lists: Set<string>[]) =>
   (word = '') =>
-    isListed(word) || (word.length > 4 && isListed(word.replace(/s$/i, '')));
+    [word, word.replace(/(.{4})s$/i, '$1')].some(among(...lists));
 
 export const isParticle = among(SURNAME_PARTICLES);
 const isTitle = among(SHORT_TITLES, FULL_TITLES, GIVEN_NAME_TITLES);
-const isJobOrGroup = orPlural(among(JOBS, GROUPS));
-export const mayPrecedeName = orPlural(among(JOBS, LEAD_INS));
-const isNonName = orPlural(among(JOBS, GROUPS, LEAD_INS, OTHER_NON_NAMES));
+const isJobOrGroup = (word: string) =>
+  orPlural(JOBS)(word) || among(GROUPS)(word);
+export const mayPrecedeName = orPlural(JOBS, LEAD_INS);
 
+// What would be a suffix later on is initials at the start: "J.R. Smith".
+const isName = (word: string, position: number) =>
+  word !== 'a' &&
+  !isTitle(word) &&
+  !mayPrecedeName(word) &&
+  !among(GROUPS, LINKING_WORDS, OTHER_NON_NAMES)(word) &&
+  !(position > 0 && among(SUFFIXES)(word));
+
+/** "Md." stands for Muhammad, and nobody is called by it. */
 const isInitial = (word: string) =>
-  keyOf(word).length === 1 && !EAST_ASIAN.test(word);
+  /^(?:.|Md)\.?$/.test(word) && !isEastAsian(word);
 
 export const isInCapitals = (word: string): boolean =>
   word === word.toUpperCase() && word !== word.toLowerCase();
 
-export const wordsIn = (text: string): string[] =>
-  (text.match(/\p{L}[\p{L}\p{M}\u200c\u200d.'’·・-]*/gu) ?? []).map(word =>
-    word.replace(/['’-]+$/, ''),
-  );
-
-function leading(words: string[], test: (word: string) => boolean): string[] {
-  const end = words.findIndex(word => !test(word));
+function leading(
+  words: string[],
+  test: (word: string, position: number) => boolean,
+): string[] {
+  const end = words.findIndex((word, position) => !test(word, position));
   return end === -1 ? words : words.slice(0, end);
+}
+
+/** Without the "Jr." or "PhD" at the end. */
+export function wordsIn(text: string): string[] {
+  const words = text.match(WORD) ?? [];
+  const suffixes = leading([...words].reverse(), among(SUFFIXES));
+  return words
+    .slice(0, words.length - suffixes.length)
+    .map(word => word.replace(/['’-]+$/, ''));
 }
 
 function personAtStart(words: string[]): Person | null {
   const titles = leading(words, isTitle);
   const rest = words.slice(titles.length);
-  const names = leading(rest, word => !isNonName(word) && !isTitle(word));
+  const names = leading(rest, isName);
   const [next, afterNext] = rest.slice(names.length);
   const [title] = titles;
 
@@ -75,12 +102,16 @@ function personAtStart(words: string[]): Person | null {
   if (names.every(among(ALSO_NAMES)) && !(title && isSurname)) {
     return null;
   }
+  if (isSurname) {
+    return { title, names: [...names, next] };
+  }
+  const mayBeRole = !title && !among(LINKING_WORDS)(next);
   const isRole =
-    !title &&
+    mayBeRole &&
     names.length < 3 &&
     isJobOrGroup(next) &&
     keyOf(afterNext ?? '') !== 'of';
-  return isRole ? null : { title, names: isSurname ? [...names, next] : names };
+  return isRole ? null : { title, names, mayBeRole };
 }
 
 /** Finds the name in "Dr Sam Ortiz PhD", "Sam from HR" or "the recruiter Sam". */
@@ -112,7 +143,7 @@ function wellCased(typed: string): string {
     return word;
   }
   return word
-    .replace(/[^-]+/g, capitalised)
+    .replace(/[^.-]+/g, capitalised)
     .replace(
       /\b(Mc|[OD]['’])(.)/g,
       (_, prefix: string, letter: string) => prefix + letter.toUpperCase(),
@@ -139,7 +170,9 @@ function surnameOf(names: string[]): string {
 
 function givenNameOf(names: string[]): string {
   const [given = '', ...later] = names.slice(leading(names, isInitial).length);
-  if (later.length === 0) {
+  const isFamilyNameFirst =
+    among(FAMILY_NAMES_SAID_FIRST)(given) || KOREAN_NAME.test(names.join(' '));
+  if (later.length === 0 || isFamilyNameFirst) {
     return names.map(wellCased).join(' ');
   }
   // "van der Berg" is a surname alone, whereas "Al Smith" and "Van Tran" are not.
@@ -151,8 +184,8 @@ function givenNameOf(names: string[]): string {
 export function formOfAddress({ title, names }: Person): string {
   const nameOf =
     title && !among(GIVEN_NAME_TITLES)(title) ? surnameOf : givenNameOf;
-  const name = EAST_ASIAN.test(names[0] ?? '')
-    ? names.filter(word => EAST_ASIAN.test(word)).join(' ')
+  const name = isEastAsian(names[0])
+    ? names.filter(isEastAsian).join(' ')
     : nameOf(givenNameFirst(names));
   if (!title) {
     return name;

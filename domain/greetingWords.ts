@@ -18,6 +18,12 @@ export const SURNAME_PARTICLES = setOf(`
   van von der den ter ten de del della di da dos das du la le al el bin ibn st
 `);
 
+/** A name that starts with one of these is greeted whole. */
+export const FAMILY_NAMES_SAID_FIRST = setOf(`
+  wang li zhang liu chen yang huang zhao wu zhou xu wong park choi
+  sato suzuki takahashi tanaka watanabe nguyen nguyễn tran trần pham phạm lê
+`);
+
 /** In capitals these would otherwise pass for initials, as in "LI Wei". */
 export const TWO_LETTER_SURNAMES = setOf('li wu xu yu lu hu ma ho he ng le vu');
 
@@ -43,22 +49,29 @@ export const LEAD_INS = setOf(`
 `);
 
 /** At the end of a name these are surnames, though they are listed below. */
-export const ALSO_SURNAMES = setOf('head sales senior main call no man');
+export const ALSO_SURNAMES = setOf('head sales senior main call no man he');
 
 /** These are names too, and articles only before a word that is none. */
 export const ALSO_NAMES = setOf('a an my guy');
 
+export const SUFFIXES = setOf(`
+  jr sr jnr snr ii iii iv esq obe mbe phd dphil edd psyd jd mba msc bsc cpa cfa
+  pmp md mbbs mph dds dvm rn bsn facs frcs frcp mrcp
+`);
+
+/** These join a name to what is said of it: "Tom from Sales". */
+export const LINKING_WORDS = setOf('the from at in on for of via or who');
+
 export const OTHER_NON_NAMES = setOf(`
-  jr sr jnr snr ii iii iv phd dphil md mba msc bsc rn bsn cpa cfa pmp esq obe
-  mbe dds jd
+  head chief senior junior vice deputy assoc asst managing acting interim vp svp
+  evp general global regional main internal external campus graduate future new
 
-  head chief senior junior vice deputy vp svp evp hiring talent acquisition
-  recruiting people human resources engineering product design sales marketing
-  finance operations ops legal research development technical tech software data
-  ux ui qa it customer business general regional main future new
+  hiring talent acquisition recruiting people human resources engineering product
+  design sales marketing finance operations ops legal research development
+  technical tech software data ux ui qa it customer business
 
-  the of from at in on for via or who not no i he she they his her their some
-  one two three four five several various multiple few other another both
+  not no i he she they his her their some one two three four five several various
+  multiple few other another both
 
   unknown none nobody null nil unsure dunno idk tbc tbd tba forgot forgotten
   forget dont didnt cant cannot couldnt wasnt did never someone somebody
