@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { httpAnalyst } from '../../functions/src/adapters/models/httpAnalyst';
 import type { Analyst } from '../../functions/src/analysis/models';
+import { modelSettings, optionalSetting } from '../../functions/src/settings';
 import { ruleBasedAnalyst } from '../models/ruleBasedAnalyst';
 import { readCases } from './cases';
 import { runCase } from './runCase';
@@ -14,14 +15,9 @@ function configuredAnalyst(): Analyst {
   if (existsSync(SETTINGS_FILE)) {
     process.loadEnvFile(SETTINGS_FILE);
   }
-  const { ANALYST_URL: url, ANALYST_MODEL: model } = process.env;
-  if (!url) {
-    return ruleBasedAnalyst;
-  }
-  if (!model) {
-    throw new Error('ANALYST_URL is set, so ANALYST_MODEL is needed too.');
-  }
-  return httpAnalyst({ url, model, key: process.env.ANALYST_KEY });
+  return optionalSetting('ANALYST_URL')
+    ? httpAnalyst(modelSettings('ANALYST'))
+    : ruleBasedAnalyst;
 }
 
 async function evaluate(file?: string): Promise<void> {

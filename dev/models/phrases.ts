@@ -1,10 +1,12 @@
 // The length is bounded because a recogniser may give no punctuation at all.
-const PHRASE = String.raw`((?: (?!(?:and|but|so|um|uh|which|because|then|i|she|he|was)\b)[\p{L}\d'-]+){2,9})`;
+const PHRASE = String.raw`((?: (?!(?:and|but|so|um|uh|which|because|then|i|she|he|was)\b)[\p{L}\d'-]+){2,12})`;
 
 const TOPIC = new RegExp(
   `\\b(?:(?:talked|asked|asks|spoke|told)(?: me| her| him| them)?(?: all)? about|discussed|question was|showed me)${PHRASE}`,
   'giu',
 );
+const TASK =
+  /\b(?:the|a) (?!good|great|big|whole|last|first)(?:[\p{L}-]{4,} ){1,2}(?:exercise|task|lesson|walkthrough|presentation|role play|case study)\b/giu;
 const PROMISE = new RegExp(
   `\\b(?:(?:said|promised|told \\w+) i(?:'d| would|'ll| will)|promised to)${PHRASE}`,
   'giu',
@@ -18,7 +20,10 @@ const found = (pattern: RegExp) => (text: string) => [
   ),
 ];
 
-export const topicsIn = found(TOPIC);
+export const topicsIn = (text: string) => [
+  ...found(TOPIC)(text),
+  ...found(TASK)(text.toLowerCase()),
+];
 export const promisesIn = found(PROMISE);
 export const daysIn = found(DAY);
 

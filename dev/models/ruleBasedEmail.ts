@@ -40,6 +40,9 @@ export const talkingPointsFrom = ({
   ],
 });
 
+const toInterviewer = (text: string) =>
+  text.replace(/\btheir\b/g, 'your').replace(/\bthey\b/g, 'you');
+
 export function emailFrom({
   interview: { company, roleTitle },
   talkingPoints,
@@ -48,7 +51,7 @@ export function emailFrom({
   const pointsAfter = (opening: string) =>
     talkingPoints
       .filter(point => point.startsWith(opening))
-      .map(point => point.slice(opening.length));
+      .map(point => toInterviewer(point.slice(opening.length)));
   const topics = pointsAfter(TOPIC);
   const promises = pointsAfter(PROMISE);
 

@@ -3,7 +3,7 @@ import { locateWords, type Word } from './words';
 /** Enough to stand as evidence, and few enough to read at a glance. */
 const PASSAGE_WORDS = { min: 5, minOfSplitSentence: 14, max: 40 };
 
-const PAUSE = { none: 0, breath: 1, clause: 2, sentence: 3 };
+const PAUSE = { none: 0, breath: 1, thought: 2, clause: 3, sentence: 4 };
 
 const ABBREVIATION = /^(?:dr|dra|mr|mrs|ms|mx|prof|sr|sra|st|vs|e\.g|i\.e)$/i;
 const ENDS_UNSPACED =
@@ -24,7 +24,10 @@ function pauseBetween(before: Word, gap: string, after: Word): number {
   ) {
     return PAUSE.clause;
   }
-  return NEW_THOUGHT.test(after.text) ? PAUSE.breath : PAUSE.none;
+  if (NEW_THOUGHT.test(after.text)) {
+    return PAUSE.thought;
+  }
+  return after.text === 'and' ? PAUSE.breath : PAUSE.none;
 }
 
 /** `pauses[n]` is the pause after the first n of the words that are left. */

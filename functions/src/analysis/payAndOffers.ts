@@ -1,4 +1,5 @@
 import {
+  BARGAINING_WORDS,
   BUSINESS_WORDS,
   HARMLESS_PHRASES,
   SENSITIVE_PHRASES,
@@ -20,6 +21,7 @@ const HARMLESS = asWords(HARMLESS_PHRASES, 'gu');
 const SENSITIVE = [asWords(SENSITIVE_PHRASES), anywhere(SENSITIVE_STEMS)];
 const MONEY = anywhere(SUMS_OF_MONEY);
 const BUSINESS = asWords(BUSINESS_WORDS);
+const BARGAINING = asWords(BARGAINING_WORDS);
 
 /**
  * A doubtful word counts unless its use is known to be harmless: a dropped
@@ -31,6 +33,6 @@ export function isAboutPayOrOffers(point: string): boolean {
     .replace(HARMLESS, '_');
   return (
     SENSITIVE.some(terms => terms.test(text)) ||
-    (MONEY.test(text) && !BUSINESS.test(text))
+    (MONEY.test(text) && (BARGAINING.test(text) || !BUSINESS.test(text)))
   );
 }

@@ -29,10 +29,13 @@ function bareSalutation(salutation: string, typedName: string | null): string {
 }
 
 const bareSignOff = (signOff: string): string =>
-  cleanLine(signOff.trim().replace(/[\n[{].*$/s, ''));
+  cleanLine(signOff.trim().replace(/(?:[\n[{]|(?<=,) \p{Lu}).*$/su, ''));
 
 function withoutGreeting(lines: string[], salutation: string): string[] {
   const [first = '', ...others] = lines;
+  if (first.endsWith(',')) {
+    return others;
+  }
   const greetings = [salutation, ENGLISH_SALUTATION, 'Hello', 'Dear'];
   if (!greetings.some(greeting => opensWith(first, greeting))) {
     return lines;
@@ -40,7 +43,7 @@ function withoutGreeting(lines: string[], salutation: string): string[] {
   const rest = first
     .replace(GREETING_CLAUSE, '')
     .replace(/^\p{Ll}/u, letter => letter.toUpperCase());
-  return rest && !isShort(first) ? [rest, ...others] : others;
+  return rest ? [rest, ...others] : others;
 }
 
 function withoutSignature(lines: string[], signOff: string): string[] {
