@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { Refusal, type Reason } from '../../domain/refusals';
 
 /** Logs the stack alone: an error's other fields can hold the request that failed. */

@@ -1,7 +1,8 @@
 import type { Debrief } from '../../../domain/documents';
 import { TAKE } from '../../../domain/limits';
+import { logError } from '../errors';
 import type { AudioStore } from '../parts';
-import { partPath, recordingPath } from './audioPaths';
+import { partPath, partsFolder, recordingPath } from './audioPaths';
 import { frameSeconds, readM4a, writeM4a, type Aac } from './m4a';
 import { RunFailure } from './run';
 
@@ -52,4 +53,13 @@ export async function joinParts(audio: AudioStore, debrief: Debrief) {
   const audioPath = recordingPath(debrief);
   await audio.write(audioPath, file);
   return { file, fields: { audioPath, ...measures } };
+}
+
+/** Never rejects. Parts stay while one of them holds what the recording does not. */
+export async function removeJoinedParts(audio: AudioStore, debrief: Debrief) {
+  if (debrief.skippedParts === 0) {
+    await audio
+      .removeFolder(partsFolder(debrief))
+      .catch(error => logError('Joined parts were left behind', error));
+  }
 }

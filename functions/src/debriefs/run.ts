@@ -1,6 +1,5 @@
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { Debrief, Profile } from '../../../domain/documents';
-import { Refusal } from '../../../domain/refusals';
 import type { Failure } from '../../../domain/status';
 import { changeAccount } from '../accounts/caller';
 import { book, ledgerRef } from '../credits/ledger';

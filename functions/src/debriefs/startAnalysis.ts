@@ -10,8 +10,8 @@ import { hasEnoughSpeech, hear } from '../analysis';
 import { logError } from '../errors';
 import { recomputePatterns } from '../patterns/refreshPatterns';
 import type { Server } from '../server';
-import { debriefFolder, partsFolder, recordingPath } from './audioPaths';
-import { joinParts } from './joinParts';
+import { debriefFolder, recordingPath } from './audioPaths';
+import { joinParts, removeJoinedParts } from './joinParts';
 import {
   chargeRun,
   claimRun,
@@ -79,9 +79,7 @@ async function runToReady(server: Server, claimed: Debrief) {
     throw new Refusal('no_credit');
   }
 
-  const removingParts = server.audio
-    .removeFolder(partsFolder(debrief))
-    .catch(error => logError('Joined parts were left behind', error));
+  const removingParts = removeJoinedParts(server.audio, debrief);
   await runModels(server, debrief, joined?.file).finally(() => removingParts);
 }
 
