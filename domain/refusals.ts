@@ -32,6 +32,7 @@ const REMEDIES = {
   take_too_large: 'never',
   sizes_changed: 'never',
   regeneration_limit: 'never',
+  payment_declined: 'never',
   receipt_rejected: 'never',
   code_wrong: 'never',
   code_expired: 'never',
@@ -55,3 +56,6 @@ export class Refusal extends Error {
     this.reason = reason;
   }
 }
+
+export const isRefusal = (error: unknown, ...reasons: Reason[]): boolean =>
+  error instanceof Refusal && reasons.includes(error.reason);
