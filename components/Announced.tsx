@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { Text, type Props as TextProps } from './Text';
+
+/** Text that a screen reader speaks when it appears or changes. */
+export function Announced(props: TextProps & { children: string }) {
+  const { children } = props;
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(children);
+    }
+  }, [children]);
+  return <Text aria-live="polite" {...props} />;
+}
