@@ -3,6 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
+import { formatDay } from '../../i18n/format';
 import { usePalette } from '../../styles/theme';
 import { opacity, size, space, typography } from '../../styles/tokens';
 import type { DatePickerProps } from '../platform';
@@ -35,7 +36,7 @@ function CompactPicker(props: DatePickerProps) {
 
 function DialogPicker(props: DatePickerProps) {
   const palette = usePalette();
-  const day = dayjs(props.value).format('D MMM YYYY');
+  const day = formatDay(props.value);
   return (
     <Pressable
       role="button"
@@ -60,7 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: size.target,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
   },
   pressed: { opacity: opacity.pressed },
 });
