@@ -1,3 +1,4 @@
+const BUILT = ['<rootDir>/.local', '<rootDir>/(dev/)?functions/lib'];
 const compiling = packages => [`node_modules/(?!(${packages.join('|')}))`];
 
 module.exports = {
@@ -5,6 +6,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      modulePathIgnorePatterns: BUILT,
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/{unit,rules,functions}/**/*.test.ts'],
       transform: {
@@ -23,13 +25,24 @@ module.exports = {
     },
     {
       displayName: 'app',
+      modulePathIgnorePatterns: BUILT,
       preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testEnvironment: './test/support/app/environment.js',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+        '@shopify/react-native-skia/jestSetup',
+        './test/support/app/setup.ts',
+      ],
+      transform: { '\\.mjs$': 'babel-jest' },
       testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
       transformIgnorePatterns: compiling([
         '@?react-native',
         '@react-navigation',
         '@ui-kitten',
         '@shopify',
+        '@miblanchard',
         'lucide',
         '@?firebase',
         'uuid',
