@@ -41,7 +41,8 @@ export function Button({
     colour ? palette[colour] : 'transparent';
   return (
     <KittenButton
-      role="button"
+      // UI Kitten renders a TouchableOpacity, which does not forward `role`.
+      accessibilityRole="button"
       aria-busy={busy}
       disabled={disabled || busy}
       activeOpacity={opacity.pressed}

@@ -105,7 +105,13 @@ export interface Identity {
   name: string | null;
 }
 
+export interface SignInButtonProps {
+  onPress(): void;
+}
+
 export interface IdentityProvider {
+  /** The provider's branded button, which its store guidelines require. */
+  SignInButton: ComponentType<SignInButtonProps>;
   /** Null when the user cancels. */
   signIn(): Promise<Identity | null>;
 }

@@ -5,8 +5,6 @@ export const account = {
     email: 'Email address',
     sendCode: 'Email me a code',
     or: 'or',
-    google: 'Continue with Google',
-    apple: 'Continue with Apple',
     free: 'Your first {{count}} debriefs are free. No card needed.',
     codeTitle: 'Check your email',
     codeBody: 'Enter the {{count}}-digit code that we sent to',

@@ -4,6 +4,7 @@ import {
 } from '@invertase/react-native-apple-authentication';
 import { appId } from '../../app.json';
 import type { AppleIdentityProvider } from '../platform';
+import { AppleSignInButton } from './AppleSignInButton';
 
 const REVOKE_URL =
   'https://identitytoolkit.googleapis.com/v2/accounts:revokeToken';
@@ -20,6 +21,8 @@ const authorise = (options: AppleRequestOptions) =>
 export const createAppleIdentity = (
   firebaseApiKey: string,
 ): AppleIdentityProvider => ({
+  SignInButton: AppleSignInButton,
+
   async signIn() {
     const answer = await authorise({
       requestedOperation: appleAuth.Operation.LOGIN,

@@ -1,5 +1,6 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import type { IdentityProvider } from '../platform';
+import { GoogleSignInButton } from './GoogleSignInButton';
 
 export function createGoogleIdentity(clientIds: {
   webClientId: string;
@@ -8,6 +9,8 @@ export function createGoogleIdentity(clientIds: {
   GoogleSignin.configure(clientIds);
 
   return {
+    SignInButton: GoogleSignInButton,
+
     async signIn() {
       await GoogleSignin.hasPlayServices();
       const response = await GoogleSignin.signIn();

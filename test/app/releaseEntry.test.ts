@@ -24,10 +24,14 @@ it.each([
   'the release entry reaches sign-in on %s',
   async (os, providers) => {
     const app = launch(os);
-    await app.findByText('Email me a code', {}, { timeout: 10_000 });
+    await app.findByRole(
+      'button',
+      { name: 'Email me a code' },
+      { timeout: 10_000 },
+    );
 
-    const isOffered = name => app.queryByText(`Continue with ${name}`);
-    expect(['Apple', 'Google'].filter(isOffered)).toEqual(providers);
+    const hasButton = name => app.queryByRole('button', { name });
+    expect(['Apple', 'Google'].filter(hasButton)).toEqual(providers);
     expect(require('react-native-bootsplash').hide).toHaveBeenCalled();
     await app.unmountAsync();
   },

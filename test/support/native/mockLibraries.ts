@@ -6,6 +6,7 @@ jest.mock('@invertase/react-native-apple-authentication', () => ({
     Scope: { EMAIL: 0, FULL_NAME: 1 },
     performRequest: jest.fn(),
   },
+  AppleButton: require('./signInButtons').AppleButton,
 }));
 jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSignin: {
@@ -14,6 +15,7 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
     signIn: jest.fn(),
     signOut: jest.fn(),
   },
+  GoogleSigninButton: require('./signInButtons').GoogleSigninButton,
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
