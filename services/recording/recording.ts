@@ -44,6 +44,7 @@ export function createRecording(id: string, takes: Takes, device: Device) {
   const inTurn = oneAtATime();
   let watchdog: ReturnType<typeof setTimeout> | undefined;
   let partMs = 0;
+  let isRequestingPermission = false;
 
   function expectTicks() {
     clearTimeout(watchdog);
@@ -77,13 +78,22 @@ export function createRecording(id: string, takes: Takes, device: Device) {
     };
   }
 
+  async function requestPermission() {
+    isRequestingPermission = true;
+    try {
+      return await device.microphone.request();
+    } finally {
+      isRequestingPermission = false;
+    }
+  }
+
   async function openPart() {
     if (state.get().phase === 'recording' || isFull()) {
       return;
     }
     state.set({ ...atRest(false, null), phase: 'starting' });
     try {
-      if (!(await device.microphone.request())) {
+      if (!(await requestPermission())) {
         return state.set(atRest(false, 'denied'));
       }
       partMs = 0;
@@ -131,12 +141,12 @@ export function createRecording(id: string, takes: Takes, device: Device) {
       }
     });
 
-  async function onForeground(active: boolean) {
-    const { phase, hitch } = state.get();
-    // Not while `starting`: the permission prompt also takes the foreground.
-    if (!active && phase === 'recording') {
+  async function handleForegroundChange(isActive: boolean) {
+    // The permission prompt also reports `isActive: false`, which must not pause.
+    // If the recorder is still starting, `pause` is queued and runs after it.
+    if (!isActive && !isRequestingPermission) {
       await pause('leftApp');
-    } else if (active && hitch === 'denied') {
+    } else if (isActive && state.get().hitch === 'denied') {
       if (await device.microphone.isAllowed()) {
         state.set(atRest(false, null));
       }
@@ -174,7 +184,7 @@ export function createRecording(id: string, takes: Takes, device: Device) {
 
     /** Watches for interruptions. Letting go pauses. */
     attach() {
-      const unsubscribe = device.onForeground(onForeground);
+      const unsubscribe = device.onForeground(handleForegroundChange);
       return () => {
         unsubscribe();
         void pause();

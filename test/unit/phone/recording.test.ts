@@ -101,6 +101,24 @@ it('holds the screen awake, and pauses with no timer when the phone locks', asyn
   expect(recording.get()).toMatchObject({ phase: 'paused', hitch: 'leftApp' });
 });
 
+it('pauses if the app is backgrounded while the recorder starts', async () => {
+  device.recorder.start.mockImplementationOnce(async () =>
+    phone.setForeground(false),
+  );
+  await recording.resume();
+  await pass(0);
+  expect(recording.get()).toMatchObject({ phase: 'paused', hitch: 'leftApp' });
+});
+
+it('does not pause when the permission prompt makes the app inactive', async () => {
+  device.microphone.request = async () => {
+    phone.setForeground(false);
+    return true;
+  };
+  await talk(1);
+  expect(recording.get().phase).toBe('recording');
+});
+
 it('does nothing twice on a double tap', async () => {
   await Promise.all([recording.resume(), recording.resume()]);
   await phone.speak(11);
