@@ -113,6 +113,8 @@ export function startEmulators(layout: Layout, options: Options) {
     /** Resolves with a line for the terminal. */
     exited,
     async stop() {
+      // A SIGINT during start-up would overwrite the export with partially imported data.
+      await Promise.allSettled([ready]);
       process.off('exit', interrupt);
       interrupt();
       await exited;
