@@ -12,7 +12,8 @@ script(async () => {
   try {
     return command
       ? await run(command, ...args)
-      : (await run('jest')) || (await run('playwright', 'test'));
+      : (await run('jest')) ||
+          (await run('playwright', 'test', '--project=app'));
   } finally {
     await stop();
   }

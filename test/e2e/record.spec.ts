@@ -1,0 +1,122 @@
+import { frameSeconds, readM4a } from '../../functions/src/debriefs/m4a';
+import { readAudioFile } from '../support/browser/backend';
+import { expect, test } from '../support/browser/fixtures';
+import { listLocalFiles } from '../support/browser/storage';
+
+test.beforeEach(({ app, user }) => app.signIn(user));
+
+test('check 3: recording limit', async ({ app, user }) => {
+  test.setTimeout(240_000);
+  await app.startRecording();
+  await app.waitForTimer(106);
+  await expect(app.getText('Nearly there')).toBeVisible();
+  await expect(app.getByRole('heading', 'Review Audio')).toBeVisible();
+  expect(await app.getTimerSeconds()).toBe(120);
+
+  await app.pressButton('Analyse');
+  await app.getSection('Summary').waitFor();
+  const [{ audioPath }] = await user.listDocuments('debriefs');
+  const { format, frames } = await readM4a(readAudioFile(audioPath));
+  expect(frames.length * frameSeconds(format)).toBeCloseTo(120, 1);
+  expect(format).toMatchObject({
+    codec: 'mp4a.40.2',
+    numberOfChannels: 1,
+    sampleRate: 44_100,
+  });
+});
+
+test('check 4: too short', async ({ app, user }) => {
+  await app.recordTake(5);
+  await app.pressButton('Analyse');
+  await expect(app.getText('Too short — say a bit more.')).toBeVisible();
+
+  await app.pressButton('Close');
+  await app.pressButton('Keep for later');
+  await expect(app.getButton(/Acme.*Unfinished/)).toBeVisible();
+  await expect(app.getButton('3 credits')).toBeVisible();
+  expect(await user.listDocuments('debriefs')).toEqual([]);
+});
+
+test.describe('without microphone permission', () => {
+  test.use({ permissions: [] });
+  test.beforeEach(({ app }) => app.startRecording());
+
+  test('check 5: microphone denied', async ({ app }) => {
+    await expect(app.getText('Afterword needs your microphone')).toBeVisible();
+    await expect(app.getButton('Open Settings')).toBeVisible();
+    await expect(app.getByRole('timer')).toBeHidden();
+  });
+
+  test('can record after permission is granted in Settings', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await app.pressButton('Open Settings');
+    await context.grantPermissions(['microphone']);
+    await page.evaluate(() =>
+      document.dispatchEvent(new Event('visibilitychange')),
+    );
+    await app.pressButton('Record');
+
+    await expect.poll(() => app.getTimerSeconds()).toBeGreaterThan(0);
+  });
+});
+
+test('Discard deletes the local recording', async ({ app, page }) => {
+  await app.recordTake(1);
+  await expect.poll(() => listLocalFiles(page)).toHaveLength(1);
+  await app.pressButton('Close');
+  await app.pressDialogButton('Discard');
+
+  await expect(app.getText('No debriefs yet')).toBeVisible();
+  expect(await listLocalFiles(page)).toEqual([]);
+});
+
+test('a double tap on Pause does not resume', async ({ app }) => {
+  await app.startRecording();
+  await app.waitForTimer(1);
+  await app.getButton('Pause').dblclick({ delay: 50 });
+
+  await expect(app.getButton('Resume')).toBeEnabled();
+});
+
+test('a paused take resumes after a restart', async ({ app }) => {
+  await app.startRecording();
+  await app.waitForTimer(3);
+  await app.pressButton('Pause');
+  await app.getText('Paused').waitFor();
+  const recordedSeconds = await app.getTimerSeconds();
+
+  await app.restartOffline();
+  await app.pressButton(/Acme.*Unfinished/);
+  expect(await app.getTimerSeconds()).toBe(recordedSeconds);
+  await app.pressButton('Resume');
+  await app.waitForTimer(recordedSeconds + 1);
+});
+
+test.describe('Review Audio with two 3 s parts', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.recordTake(3);
+    await app.pressButton('Keep recording');
+    await app.waitForTimer(6);
+    await app.pressButton('Stop');
+  });
+
+  test('plays from the first part into the second', async ({ app }) => {
+    await app.pressButton('Play recording');
+
+    await expect(app.getByRole('slider')).toHaveAttribute(
+      'aria-valuetext',
+      /^0:0[45]/,
+    );
+  });
+
+  test('seeks into the second part', async ({ app }) => {
+    const slider = app.getByRole('slider');
+    const { width, height } = await slider.boundingBox();
+    await slider.click({ position: { x: width * 0.8, y: height / 2 } });
+
+    await expect(slider).toHaveAttribute('aria-valuetext', /^0:0[45]/);
+  });
+});
