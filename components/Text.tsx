@@ -1,5 +1,5 @@
-import { Text as KittenText, type TextProps } from '@ui-kitten/components';
 import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
 import type { Colour } from '../styles/palette';
 import { usePalette } from '../styles/theme';
 import { typography, type TextVariant } from '../styles/tokens';
@@ -11,6 +11,7 @@ export interface Props extends Omit<TextProps, 'children'> {
   children: ReactNode;
 }
 
+// UI Kitten's Text resolves its Eva mapping on every render, which slows History search.
 export function Text({
   variant = 'body',
   colour = 'ink',
@@ -22,12 +23,12 @@ export function Text({
   const color = usePalette()[colour];
   const textAlign = centred ? 'center' : undefined;
   return (
-    <KittenText
+    <NativeText
       {...rest}
       style={[typography[variant], { color, textAlign }, style]}
     >
-      <>{children}</>
-    </KittenText>
+      {children}
+    </NativeText>
   );
 }
 

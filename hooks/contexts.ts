@@ -7,7 +7,7 @@ export const ServicesContext = createContext<Services | null>(null);
 export const SessionContext = createContext<Session | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 
-function useProvided<T>(context: Context<T | null>): T {
+export function useRequiredContext<T>(context: Context<T | null>): T {
   const value = use(context);
   if (!value) {
     throw new Error('A context was read outside its provider');
@@ -15,6 +15,6 @@ function useProvided<T>(context: Context<T | null>): T {
   return value;
 }
 
-export const useServices = () => useProvided(ServicesContext);
-export const useSession = () => useProvided(SessionContext);
-export const useAccount = () => useProvided(AccountContext);
+export const useServices = () => useRequiredContext(ServicesContext);
+export const useSession = () => useRequiredContext(SessionContext);
+export const useAccount = () => useRequiredContext(AccountContext);

@@ -18,9 +18,9 @@ export const themes = {
   dark: themeFrom(eva.dark, palettes.dark),
 };
 
-const { Text, Button } = eva.mapping.components;
+const { Button } = eva.mapping.components;
 
 /** UI Kitten compiles every component in its mapping at launch, so it gets only ours. */
-export const mapping = { ...eva.mapping, components: { Text, Button } };
+export const mapping = { ...eva.mapping, components: { Button } };
 
 export const usePalette = () => useTheme() as Palette;

@@ -26,6 +26,8 @@ const keyOf = (item: Item) => ('month' in item ? item.month : item.id);
 const typeOf = (item: Item) => ('month' in item ? 'month' : 'debrief');
 /** Otherwise the list follows its top row through a new search or order. */
 const STAY_AT_OFFSET = { disabled: true };
+/** Off-screen rows within this distance are also re-rendered on each keystroke. */
+const DRAW_DISTANCE = 250;
 
 export function HistoryScreen() {
   const { t } = useTranslation();
@@ -81,6 +83,7 @@ export function HistoryScreen() {
         ref={list}
         testID="history"
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={keyOf}
         getItemType={typeOf}
         maintainVisibleContentPosition={STAY_AT_OFFSET}
