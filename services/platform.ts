@@ -23,7 +23,7 @@ export interface Recorder {
 
 export type AudioSource = { file: string } | { url: string };
 
-export interface PlayOptions {
+interface PlayOptions {
   fromMs: number;
   onProgress(positionMs: number): void;
   onEnd(): void;
@@ -36,7 +36,7 @@ export interface Player {
   stop(): Promise<void>;
 }
 
-export interface UploadOptions {
+interface UploadOptions {
   signal: AbortSignal;
   onProgress(sentBytes: number): void;
 }
@@ -99,7 +99,7 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
 }
 
-export interface Identity {
+interface Identity {
   idToken: string;
   rawNonce?: string;
   name: string | null;

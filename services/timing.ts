@@ -21,8 +21,8 @@ export function withDeadline<T>(request: Promise<T>, ms: number): Promise<T> {
   });
 }
 
-/** Lets touches and drawing through during a long job. */
-export const breathe = (): Promise<void> =>
+/** Resolves in a later task, so that pending input, rendering and I/O can run. */
+export const yieldToEventLoop = (): Promise<void> =>
   new Promise(resolve => setTimeout(resolve, 0));
 
 export function chunks<T>(items: readonly T[], size: number): T[][] {

@@ -6,7 +6,7 @@ import {
 } from '../../domain/callables';
 import type { Profile } from '../../domain/documents';
 import { Refusal } from '../../domain/refusals';
-import { profileOf, type Caller } from './accounts/caller';
+import { profileOf, verifiedUser, type Caller } from './accounts/caller';
 import { deleteAccount } from './accounts/deleteAccount';
 import { ensureProfile } from './accounts/ensureProfile';
 import { exportData } from './accounts/exportData';
@@ -34,14 +34,22 @@ const withProfile =
   async (server, caller, input) =>
     handler(server, await profileOf(server, caller), input);
 
+/** For a handler that starts with `changeAccount`, which reads the profile itself. */
+const withUid =
+  <Input, Reply>(
+    handler: Handler<string, Input, Reply>,
+  ): Handler<Caller, Input, Reply> =>
+  async (server, caller, input) =>
+    handler(server, verifiedUser(caller).uid, input);
+
 const handlers: {
   [N in CallableName]: Handler<Caller, CallableInput<N>, CallableReply<N>>;
 } = {
   requestSignInCode,
   verifySignInCode,
   ensureProfile,
-  prepareUpload: withProfile(prepareUpload),
-  startAnalysis: withProfile(startAnalysis),
+  prepareUpload: withUid(prepareUpload),
+  startAnalysis: withUid(startAnalysis),
   getAudioUrl: withProfile(getAudioUrl),
   regenerateEmail: withProfile(regenerateEmail),
   deleteDebrief: withProfile(deleteDebrief),

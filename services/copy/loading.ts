@@ -1,6 +1,6 @@
 import { newestFirst } from '../history/order';
 import type { KeyValueStore } from '../platform';
-import { breathe, chunks } from '../timing';
+import { yieldToEventLoop, chunks } from '../timing';
 import { idsIn, keyOf, SMALL, type Copied } from './contents';
 import type { DeviceCopy } from './deviceCopy';
 
@@ -40,7 +40,7 @@ export async function loadFirstScreen(copy: DeviceCopy, store: KeyValueStore) {
   return async function loadRest(): Promise<Damaged[]> {
     await load('deletions');
     for (const chunk of chunks(ids.slice(FIRST_SCREEN), CHUNK)) {
-      await breathe();
+      await yieldToEventLoop();
       await loadTexts(chunk);
     }
     // Those whose debrief is damaged or has not arrived yet.

@@ -1,5 +1,5 @@
 import { cleanLine } from '../../domain/text';
-import { breathe, chunks } from '../timing';
+import { yieldToEventLoop, chunks } from '../timing';
 import type { Entry } from './entry';
 import { fold, spansOf } from './fold';
 
@@ -42,7 +42,7 @@ function indexed(entry: Entry): string {
 export async function prepareSearch(entries: Entry[], signal: AbortSignal) {
   const fresh = entries.filter(entry => !index.has(entry));
   for (const chunk of chunks(fresh, INDEX_CHUNK)) {
-    await breathe();
+    await yieldToEventLoop();
     if (signal.aborted) {
       return;
     }

@@ -40,7 +40,7 @@ export function createCourier(parts: Parts): Courier {
     }
     const take = takes.get().get(debriefId);
     if (take && !debrief()?.audioPath) {
-      await uploadTake(take, { call, files }, signal);
+      await uploadTake(take, { call, files, takes }, signal);
     }
     if (signal.aborted) {
       throw new Refusal('unreachable');

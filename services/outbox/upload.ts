@@ -1,7 +1,7 @@
 import type { UploadLink } from '../../domain/callables';
 import { Refusal } from '../../domain/refusals';
 import type { AudioFiles } from '../platform';
-import type { Take } from '../recording/takes';
+import type { Take, Takes } from '../recording/takes';
 import type { Call } from '../server/server';
 
 /** A slow upload may take as long as it likes, but not one that stands still. */
@@ -41,13 +41,13 @@ async function sendParts(
 
 export async function uploadTake(
   take: Take,
-  { call, files }: { call: Call; files: AudioFiles },
+  { call, files, takes }: { call: Call; files: AudioFiles; takes: Takes },
   signal: AbortSignal,
 ): Promise<void> {
   const measured = await Promise.all(
     take.parts.map(async ({ file }) => ({
       file,
-      size: await files.size(file),
+      size: await takes.getPartSize(file),
     })),
   );
   const present = measured.filter(part => part.size > 0);

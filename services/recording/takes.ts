@@ -43,6 +43,8 @@ export async function openTakes(store: KeyValueStore, files: AudioFiles) {
     new Map(stored.map(take => [take.id, take])),
   );
   const inTurn = oneAtATime();
+  /** Byte counts of the parts closed since launch, by file name. */
+  const partSizeCache = new Map<string, number>();
 
   async function save(take: Take) {
     await store.setMany({ [take.id]: encode(take) });
@@ -71,9 +73,10 @@ export async function openTakes(store: KeyValueStore, files: AudioFiles) {
     if (!file) {
       return false;
     }
+    const byteCount = await files.size(file);
+    partSizeCache.set(file, byteCount);
     const durationMs =
-      (await files.size(file)) &&
-      (countedMs ?? finishedLengthMs(await files.read(file)));
+      byteCount && (countedMs ?? finishedLengthMs(await files.read(file)));
     await change(id, ({ parts }) => ({
       openFile: null,
       parts: durationMs > 0 ? [...parts, { file, durationMs }] : parts,
@@ -103,6 +106,10 @@ export async function openTakes(store: KeyValueStore, files: AudioFiles) {
     subscribe: takes.subscribe,
     closePart,
     restoreEarlier,
+
+    /** Skips file I/O for a take that was just recorded, so its upload starts at once. */
+    getPartSize: async (file: string) =>
+      partSizeCache.get(file) ?? files.size(file),
 
     async create(details: Details, replaces: string | null = null) {
       const id = uuid();

@@ -49,7 +49,7 @@ function DebriefList({ title, entries, onSeeAll }: ListProps) {
   );
 }
 
-export function HomeScreen() {
+function DebriefLists() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const entries = useEntries();
@@ -61,9 +61,7 @@ export function HomeScreen() {
     .slice(0, RECENT);
 
   return (
-    <Screen>
-      <Greeting />
-      <StartBanner />
+    <>
       <DebriefList title={t('home.unfinished')} entries={drafts} />
       <DebriefList
         title={t('home.recent')}
@@ -71,6 +69,16 @@ export function HomeScreen() {
         onSeeAll={() => navigation.navigate('Tabs', { screen: 'History' })}
       />
       {entries.length === 0 && <NoDebriefs />}
+    </>
+  );
+}
+
+export function HomeScreen() {
+  return (
+    <Screen>
+      <Greeting />
+      <StartBanner />
+      <DebriefLists />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { useEntry } from '../../hooks/useAccountData';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { createRecording } from '../../services/recording/recording';
+import { yieldToEventLoop } from '../../services/timing';
 import { Recorder } from './Recorder';
 import { Review } from './Review';
 
@@ -45,6 +46,8 @@ export function RecordScreen({ navigation, route }: ScreenProps<'Record'>) {
 
   const analyse = async () => {
     await debriefs.analyse(entry);
+    // Mounting Debrief blocks the JS thread. Yielding first lets the request go out.
+    await yieldToEventLoop();
     guard.allow();
     // Back then leads to the tabs, past any debrief that this one began from.
     navigation.dispatch(state =>

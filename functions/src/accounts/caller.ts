@@ -39,15 +39,19 @@ export async function refuseIfClosed({ auth, db }: Server, uid: string) {
   }
 }
 
+async function rejectMissingProfile(
+  server: Server,
+  uid: string,
+): Promise<never> {
+  await refuseIfClosed(server, uid);
+  throw new Refusal('no_profile');
+}
+
 /** A profile goes in the same commit that closes its account, so to have one is to be open. */
 export async function profileOf(server: Server, caller: Caller) {
   const { uid } = verifiedUser(caller);
   const profile = (await server.db.profiles.doc(uid).get()).data();
-  if (!profile) {
-    await refuseIfClosed(server, uid);
-    throw new Refusal('no_profile');
-  }
-  return profile;
+  return profile ?? rejectMissingProfile(server, uid);
 }
 
 /**
@@ -56,19 +60,19 @@ export async function profileOf(server: Server, caller: Caller) {
  * here, so nothing can be written behind an account's purge.
  */
 export function changeAccount<T extends unknown[], Result>(
-  { db, firestore }: Server,
+  server: Server,
   uid: string,
   refs: [...{ [I in keyof T]: DocumentReference<T[I]> }],
   change: (tx: Transaction, profile: Profile, documents: Partial<T>) => Result,
 ): Promise<Result> {
-  return firestore.runTransaction(async tx => {
+  return server.firestore.runTransaction(async tx => {
     const [profile, ...documents] = await readAll<[Profile, ...unknown[]]>(
       tx,
-      db.profiles.doc(uid),
+      server.db.profiles.doc(uid),
       ...refs,
     );
     if (!profile) {
-      throw new Refusal('account_closed');
+      return rejectMissingProfile(server, uid);
     }
     return change(tx, profile, documents as Partial<T>);
   });

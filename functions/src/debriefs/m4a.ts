@@ -57,7 +57,8 @@ export async function writeM4a({ format, frames }: Aac): Promise<Uint8Array> {
   const seconds = frameSeconds(format);
   for (const [index, frame] of frames.entries()) {
     const packet = new EncodedPacket(frame, 'key', index * seconds, seconds);
-    await source.add(packet, { decoderConfig: format });
+    const metadata = index === 0 ? { decoderConfig: format } : undefined;
+    await source.add(packet, metadata);
   }
   await output.finalize();
   return new Uint8Array(output.target.buffer!);

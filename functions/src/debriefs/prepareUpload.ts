@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { CallableInput } from '../../../domain/callables';
-import type { Profile } from '../../../domain/documents';
 import { LINK_LIFETIME_MS, TAKE } from '../../../domain/limits';
 import { Refusal } from '../../../domain/refusals';
 import { changeAccount } from '../accounts/caller';
@@ -25,7 +24,7 @@ function checkSizes(partSizes: number[]) {
 
 export async function prepareUpload(
   server: Server,
-  { authUserId: uid }: Profile,
+  uid: string,
   input: CallableInput<'prepareUpload'>,
 ) {
   const { debriefId, partSizes } = input;

@@ -1,9 +1,5 @@
 import type { CallableInput } from '../../../domain/callables';
-import {
-  storedDetailsSchema,
-  type Debrief,
-  type Profile,
-} from '../../../domain/documents';
+import { storedDetailsSchema, type Debrief } from '../../../domain/documents';
 import { Refusal } from '../../../domain/refusals';
 import type { Failure } from '../../../domain/status';
 import { hasEnoughSpeech, hear } from '../analysis';
@@ -55,13 +51,22 @@ async function runModels(server: Server, debrief: Debrief, file?: Uint8Array) {
   const run = runOf(debrief);
   const transcript =
     debrief.transcript ?? (await transcribe(server, debrief, file));
-  const details = storedDetailsSchema.parse(
-    await saveTranscript(server, run, transcript),
-  );
-  const written = await writeUp(server.models, transcript, details).catch(
-    failAs('analysis_failed'),
-  );
-  await finishRun(server, run, written);
+
+  // The user may have edited or deleted the debrief during transcription.
+  const snapshot = await server.db.debriefs.doc(debrief.id).get();
+  if (!snapshot.exists) {
+    throw new Refusal('deleted');
+  }
+  const details = storedDetailsSchema.parse(snapshot.data());
+
+  // Both must settle before the run ends, so that a failed run keeps its transcript.
+  const transcriptPromise = saveTranscript(server, run, transcript);
+  const writeUpPromise = writeUp(server.models, transcript, details);
+  await Promise.allSettled([transcriptPromise, writeUpPromise]);
+
+  await transcriptPromise;
+  const result = await writeUpPromise.catch(failAs('analysis_failed'));
+  await finishRun(server, run, result);
 }
 
 async function runToReady(server: Server, claimed: Debrief) {
@@ -105,7 +110,7 @@ async function attempt(server: Server, claimed: Debrief) {
 /** Also serves Retry. A failed run resolves: the app reads the outcome from the debrief. */
 export async function startAnalysis(
   server: Server,
-  { authUserId: uid }: Profile,
+  uid: string,
   { debriefId }: CallableInput<'startAnalysis'>,
 ) {
   const claimed = await claimRun(server, uid, debriefId);

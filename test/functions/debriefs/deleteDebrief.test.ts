@@ -71,6 +71,15 @@ test.each([
   },
 );
 
+test('a deletion during transcription skips the analysis request', async () => {
+  const onAnalysisRequest = jest.fn();
+  const observedServer = interruptedAt(server, 'analysis', onAnalysisRequest);
+  await outcomeOf(
+    debrief.analyse(interruptedAt(observedServer, 'transcription', remove)),
+  );
+  expect(onAnalysisRequest).not.toHaveBeenCalled();
+});
+
 test('a run that fails after the deletion refunds nothing', async () => {
   const failing = failingAt(server, 'analysis');
   await outcomeOf(debrief.analyse(interruptedAt(failing, 'analysis', remove)));

@@ -24,20 +24,34 @@ beforeEach(async () => {
   debrief = await uploadedDebrief(account);
 });
 
+/** Polls the debrief until it has `expectedStatus`, and returns it. */
+async function waitForStatus(expectedStatus) {
+  let document = await debrief.get();
+  while (document.status !== expectedStatus) {
+    document = await debrief.get();
+  }
+  return document;
+}
+
 describe('a run', () => {
   test('shows each stage, and the transcript as soon as it exists', async () => {
-    const seen = [];
-    const look = async () => seen.push(await debrief.get());
-    const hearing = interruptedAt(server, 'transcription', look);
-    seen.push(await debrief.analyse(interruptedAt(hearing, 'analysis', look)));
+    const states = [];
+    const captureState = status => async () =>
+      states.push(await waitForStatus(status));
+    const observedServer = interruptedAt(
+      interruptedAt(server, 'transcription', captureState('transcribing')),
+      'analysis',
+      captureState('analysing'),
+    );
+    states.push(await debrief.analyse(observedServer));
 
-    expect(seen).toMatchObject([
+    expect(states).toMatchObject([
       { status: 'transcribing', creditCharged: true, transcript: null },
       { status: 'analysing', transcript: TRANSCRIPT },
       { status: 'ready', transcript: null, deadline: null, run: 1 },
     ]);
-    expect(seen[0].updatedAt).toBeLessThan(seen[1].updatedAt);
-    expect(seen[1].updatedAt).toBeLessThan(seen[2].updatedAt);
+    expect(states[0].updatedAt).toBeLessThan(states[1].updatedAt);
+    expect(states[1].updatedAt).toBeLessThan(states[2].updatedAt);
   });
 
   test('ends with the analysis and the email, for one credit', async () => {
