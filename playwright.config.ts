@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { PREVIEW_URL } from './test/support/browser/backend';
 import {
@@ -10,8 +11,9 @@ const VITE_FLAGS = '--config dev/web/vite.config.mts --logLevel error';
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: '.local/playwright',
-  // `setControls` changes state that is global to the stack, so tests run serially.
-  workers: 1,
+  fullyParallel: true,
+  // Each worker runs a browser and adds Functions emulator processes.
+  workers: Math.min(availableParallelism() - 1, 3) || 1,
   timeout: 120_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -23,13 +25,19 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
   },
   projects: [
-    { name: 'app', testIgnore: 'speech.spec.ts' },
-    { name: 'speech', testMatch: 'speech.spec.ts' },
+    // `setControls` affects the whole stack, so a test that calls it is tagged @serial.
+    { name: 'serial', grep: /@serial/, workers: 1 },
+    {
+      name: 'app',
+      testIgnore: 'speech.spec.ts',
+      grepInvert: /@serial/,
+      dependencies: ['serial'],
+    },
+    { name: 'speech', testMatch: 'speech.spec.ts', workers: 1 },
   ],
   webServer: {
     command: `vite build ${VITE_FLAGS} && vite preview ${VITE_FLAGS}`,
     url: PREVIEW_URL,
     timeout: 300_000,
-    reuseExistingServer: true,
   },
 });

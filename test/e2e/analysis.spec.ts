@@ -61,7 +61,7 @@ test('a queued debrief is analysed after a restart', async ({
     .toMatchObject([{ status: 'ready' }]);
 });
 
-test('check 9: failure refund', async ({ app, user }) => {
+test('check 9: failure refund @serial', async ({ app, user }) => {
   await setControls({ modelFails: true });
   await app.recordTake(11);
   await app.pressButton('Analyse');
@@ -74,7 +74,7 @@ test('check 9: failure refund', async ({ app, user }) => {
   expect(await user.listDocuments('profiles')).toMatchObject([{ credits: 3 }]);
 });
 
-test('Retry does not charge again', async ({ app, user }) => {
+test('Retry does not charge again @serial', async ({ app, user }) => {
   await setControls({ modelFails: true });
   await user.addDebrief();
   await setControls({ modelFails: false });
@@ -89,7 +89,7 @@ test('Retry does not charge again', async ({ app, user }) => {
   ]);
 });
 
-test('Record again replaces a debrief with too little speech', async ({
+test('Record again replaces a debrief with too little speech @serial', async ({
   app,
   user,
 }) => {

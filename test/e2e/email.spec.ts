@@ -150,7 +150,7 @@ test.describe('with an interviewer name and no recipient', () => {
     await expect(app.getButton('Regenerate (0 left)')).toBeDisabled();
   });
 
-  test('a failed Regenerate is not counted', async ({ app, user }) => {
+  test('a failed Regenerate is not counted @serial', async ({ app, user }) => {
     await setControls({ modelFails: true });
     await app.pressButton('Regenerate (3 left)');
 

@@ -40,7 +40,7 @@ test.beforeEach(async ({ app, user }) => {
   await app.openTab('Patterns');
 });
 
-test('check 11: patterns lock', async ({ app, user }) => {
+test('check 11: patterns lock @serial', async ({ app, user }) => {
   await expect(
     app.getText('Complete 1 more debrief to unlock patterns.'),
   ).toBeVisible();
@@ -51,7 +51,7 @@ test('check 11: patterns lock', async ({ app, user }) => {
   ).toBeVisible();
 });
 
-test('the chart fills two thirds of a bar for 2 of 3 debriefs', async ({
+test('the chart fills two thirds of a bar for 2 of 3 debriefs @serial', async ({
   app,
   user,
 }) => {
@@ -67,7 +67,10 @@ test('the chart fills two thirds of a bar for 2 of 3 debriefs', async ({
     .toBeCloseTo(2 / 3, 1);
 });
 
-test('locks again when the third debrief is deleted', async ({ app, user }) => {
+test('locks again when the third debrief is deleted @serial', async ({
+  app,
+  user,
+}) => {
   const debriefId = await user.addDebrief();
   await app.getSection('Recurring weak spots').waitFor();
   await user.callFunction('deleteDebrief', { debriefId });

@@ -15,7 +15,7 @@ const MAX_LENGTH_DETAILS = {
 
 test.beforeEach(({ app, user }) => app.signIn(user));
 
-test('failed debrief', async ({ app, user }) => {
+test('failed debrief @serial', async ({ app, user }) => {
   await setControls({ script: 'Um, so.' });
   await user.addDebrief();
   await app.pressButton(/^Mothlight/);
