@@ -43,7 +43,8 @@ const worklets: Plugin = {
       configFile: false,
       babelrc: false,
       sourceMaps: true,
-      parserOpts: { plugins: ['jsx'] },
+      // The dependency scan passes source files before their types are stripped.
+      parserOpts: { plugins: ['jsx', 'typescript'] },
       plugins: ['react-native-worklets/plugin'],
     });
     return { code: result?.code ?? code, map: result?.map };
