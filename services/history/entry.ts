@@ -58,6 +58,19 @@ function sendingStatus(item: Item, obstacle: Sources['obstacle']): EntryStatus {
   return isHeldUp ? 'queued' : 'uploading';
 }
 
+/** The status of a debrief that has no unsent `analyse` job in this outbox. */
+function getStatusWithoutJob({ debrief, take }: Sources): EntryStatus {
+  if (!debrief) {
+    return 'draft';
+  }
+  if (debrief.status !== 'uploading' || debrief.deadline !== null) {
+    return debrief.status;
+  }
+  // A delayed duplicate of `startAnalysis` can reset `failed` to `uploading`.
+  // If the take is on this device, no other device can send it, so it needs Retry.
+  return take ? 'failed' : 'onOtherPhone';
+}
+
 function statusOf(sources: Sources): Pick<Entry, 'status' | 'trouble'> {
   const { debrief, pending, obstacle } = sources;
   const unsent = pending.find(
@@ -66,12 +79,7 @@ function statusOf(sources: Sources): Pick<Entry, 'status' | 'trouble'> {
   if (unsent) {
     return { status: sendingStatus(unsent, obstacle), trouble: unsent.trouble };
   }
-  const status = debrief?.status ?? 'draft';
-  // Nothing here is sending it, so another phone is.
-  return {
-    status: status === 'uploading' ? 'onOtherPhone' : status,
-    trouble: null,
-  };
+  return { status: getStatusWithoutJob(sources), trouble: null };
 }
 
 /** Shows pending changes as already made. Null for a debrief that is being deleted. */

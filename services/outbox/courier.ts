@@ -114,6 +114,7 @@ export function createCourier(parts: Parts): Courier {
       }
     },
     mustWait: (item, all) => lacksCredit(item, all, copy.get()),
+    isObsolete: job => copy.get().deletions.has(laneOf(job)),
     onUndone: () => announce({ kind: 'editUndone' }),
   };
 }

@@ -23,6 +23,8 @@ export interface Courier {
   /** Safe to repeat. Resolves only once the device copy shows the result. */
   deliver(job: Job, signal: AbortSignal): Promise<void>;
   mustWait(item: Item, all: readonly Item[]): boolean;
+  /** True if the device copy has a deletion for the debrief of `job`. */
+  isObsolete(job: Job): boolean;
   onUndone(): void;
 }
 
@@ -58,12 +60,24 @@ export async function openOutbox(store: KeyValueStore) {
     stoppers.delete(number);
   }
 
-  async function remove(gone: Item[]) {
-    if (gone.length > 0) {
-      await store.removeMany(gone.map(item => String(item.number)));
-      gone.forEach(stop);
-      const numbers = gone.map(item => item.number);
-      items.set(items.get().filter(item => !numbers.includes(item.number)));
+  function removeFromMemory(item: Item) {
+    stop(item);
+    items.set(items.get().filter(other => other.number !== item.number));
+  }
+
+  async function removeDeliveredItem(item: Item) {
+    await store.removeMany([String(item.number)]);
+    removeFromMemory(item);
+  }
+
+  /**
+   * Removes the items of a deleted debrief, even if storage fails. An item that stays
+   * in storage is harmless: the server rejects it with reason `deleted`.
+   */
+  async function discardItems(obsoleteItems: Item[]) {
+    for (const item of obsoleteItems) {
+      removeFromMemory(item);
+      await store.removeMany([String(item.number)]).catch(() => {});
     }
   }
 
@@ -85,6 +99,9 @@ export async function openOutbox(store: KeyValueStore) {
   /** Takes its turn with `add`, so that no job changes as it leaves. */
   function sendDue() {
     void inTurn(async () => {
+      await discardItems(
+        items.get().filter(item => courier?.isObsolete(item.job)),
+      );
       for (const item of items.get()) {
         const isFirst = laneWith(item.job)[0]?.number === item.number;
         if (
@@ -111,7 +128,7 @@ export async function openOutbox(store: KeyValueStore) {
         onUndone();
       });
       if (!delivery.signal.aborted) {
-        await inTurn(() => remove([item]));
+        await inTurn(() => removeDeliveredItem(item));
       }
     } catch (error) {
       if (!delivery.signal.aborted) {
@@ -151,11 +168,11 @@ export async function openOutbox(store: KeyValueStore) {
     if (job.kind === 'edit') {
       rest(item, NEXT_KEYSTROKE_MS);
     }
-    await remove(cancelled(items.get()));
+    await discardItems(cancelled(items.get()));
     sendDue();
   }
 
-  await remove(cancelled(items.get()));
+  await discardItems(cancelled(items.get()));
 
   return {
     get: items.get,

@@ -46,11 +46,13 @@ async function record({ account: { takes }, phone }, index) {
   return id;
 }
 
-/** Presses Analyse on each draft and Retry on each failure, as a patient user would. */
-async function pressOn(world) {
+/** Triggers Analyse, Retry or "Analyse now" for each entry whose screen offers it. */
+async function retryUnfinishedDebriefs(world) {
   const { history, debriefs, wake } = world.account;
   for (const entry of history.get()) {
-    if (['draft', 'failed'].includes(entry.status)) {
+    const hasAnalyseNowButton =
+      entry.status === 'onOtherPhone' && entry.debrief.audioPath !== null;
+    if (['draft', 'failed'].includes(entry.status) || hasAnalyseNowButton) {
       debriefs.analyse(entry).catch(() => {});
     }
   }
@@ -100,7 +102,7 @@ async function play({ credits, recordings, faults }) {
       world.steps(),
     );
     for (let round = 0; round < 3; round++) {
-      await pressOn(world);
+      await retryUnfinishedDebriefs(world);
       await expectSoundBooks(user, ids);
       await user.addCredits(1);
     }
@@ -109,7 +111,7 @@ async function play({ credits, recordings, faults }) {
       !world.account.hasUnsent() &&
       world.account.history.get().every(entry => entry.status === 'ready');
     for (let round = 0; round === 0 || (round < 6 && !isDone()); round++) {
-      await pressOn(world);
+      await retryUnfinishedDebriefs(world);
     }
     expect(isDone()).toBe(true);
   } finally {
@@ -151,6 +153,8 @@ it(
   () =>
     fc.assert(fc.asyncProperty(schedule, play), {
       seed: SEED,
+      // Replays a failure from the `path` value that fast-check printed.
+      path: process.env.REPLAY_PATH,
       numRuns: SCHEDULES,
       endOnFailure: true,
     }),

@@ -170,3 +170,40 @@ it('deletes a failed debrief only once its new recording is sent, and keeps its 
     notes: 'Ask about hours',
   });
 });
+
+it('sends a deletion even if storage fails to remove the job that it cancels', async () => {
+  backend.callables.prepareUpload.mockRejectedValue(new Refusal('empty_audio'));
+  const debriefId = await world.recordAndAnalyse();
+  jest
+    .spyOn(world.phone.storeNamed('outbox-ana'), 'delete')
+    .mockImplementationOnce(() => {
+      throw new Error('SQLITE_IOERR');
+    });
+
+  await world.account.debriefs.remove(world.entry(debriefId));
+  await pass();
+  expect(backend.callables.deleteDebrief).toHaveBeenCalledWith({ debriefId });
+});
+
+it('discards a rejected job when another device deletes its debrief', async () => {
+  backend.callables.prepareUpload.mockRejectedValue(new Refusal('empty_audio'));
+  const debriefId = await world.recordAndAnalyse();
+
+  backend.callables.deleteDebrief({ debriefId });
+  await pass();
+  expect(world.account.outbox.get()).toEqual([]);
+});
+
+it('offers Retry for a local take whose debrief is reset to uploading', async () => {
+  backend.callables.startAnalysis.mockImplementationOnce(({ debriefId }) =>
+    backend.write('debriefs', debriefId, { status: 'failed', run: 1 }),
+  );
+  const debriefId = await world.recordAndAnalyse();
+
+  backend.write('debriefs', debriefId, { status: 'uploading', run: 2 });
+  await pass();
+  expect(world.entry(debriefId)).toMatchObject({
+    status: 'failed',
+    debrief: { status: 'uploading' },
+  });
+});
