@@ -1,6 +1,5 @@
 // Hermes has no `crypto.getRandomValues`, which uuid needs.
 import 'react-native-get-random-values';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {
   activateKeepAwake,
@@ -13,6 +12,7 @@ import { onConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { onForeground } from './foreground';
+import { openKeyValueStore } from './keyValueStore';
 import { microphone } from './microphone';
 import { player } from './player';
 import { recorder } from './recorder';
@@ -25,7 +25,7 @@ export const device: Device = {
   onConnectivity,
   onForeground,
   DatePicker,
-  openStore: createAsyncStorage,
+  openStore: openKeyValueStore,
   keepAwake: held => (held ? activateKeepAwake() : deactivateKeepAwake()),
   vibrate: () => Vibration.vibrate(),
   copyText: async text => Clipboard.setString(text),
