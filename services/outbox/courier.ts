@@ -1,6 +1,8 @@
+import { MAX_LENGTH } from '../../domain/limits';
 import { isRefusal, Refusal } from '../../domain/refusals';
 import type { Copied } from '../copy/contents';
 import type { DeviceCopy } from '../copy/deviceCopy';
+import { pendingFields } from '../history/entry';
 import type { AudioFiles, Billing } from '../platform';
 import type { Takes } from '../recording/takes';
 import type { Server } from '../server/server';
@@ -59,14 +61,33 @@ export function createCourier(parts: Parts): Courier {
     }
   }
 
-  async function retireReplaced({ debriefId, replaces }: JobOf<'analyse'>) {
+  function getCurrentNotes(debriefId: string): string {
+    const items = outbox.get().filter(item => laneOf(item.job) === debriefId);
+    const unsentNotes = pendingFields(items, 'debriefs').notes;
+    return unsentNotes ?? copy.get().debriefs.get(debriefId)?.notes ?? '';
+  }
+
+  async function deleteReplacedDebrief({
+    debriefId,
+    replaces,
+  }: JobOf<'analyse'>) {
     const old = replaces ? copy.get().debriefs.get(replaces) : undefined;
     if (old?.status !== 'failed') {
       return;
     }
-    if (old.notes) {
-      const fields = { notes: old.notes };
-      await outbox.edit({ collection: 'debriefs', id: debriefId, fields });
+    const currentNotes = getCurrentNotes(debriefId);
+    // A repeated delivery finds `old.notes` already merged.
+    if (!currentNotes.includes(old.notes)) {
+      const notes = [old.notes, currentNotes].filter(Boolean).join('\n\n');
+      if (notes.length > MAX_LENGTH.notes) {
+        // Keeps the failed debrief, because deleting it would lose its notes.
+        return;
+      }
+      await outbox.edit({
+        collection: 'debriefs',
+        id: debriefId,
+        fields: { notes },
+      });
     }
     await outbox.add({ kind: 'delete', debriefId: old.id });
   }
@@ -87,7 +108,7 @@ export function createCourier(parts: Parts): Courier {
     switch (job.kind) {
       case 'analyse':
         await analyse(job, signal);
-        return retireReplaced(job);
+        return deleteReplacedDebrief(job);
       case 'edit':
         await server.update(job.edit);
         return refresh(job.edit.collection, job.edit.id);
