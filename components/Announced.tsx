@@ -11,5 +11,6 @@ export function Announced(props: TextProps & { children: string }) {
       AccessibilityInfo.announceForAccessibility(children);
     }
   }, [children]);
-  return <Text aria-live="polite" {...props} />;
+  // React Native maps `aria-live` on View, but not on Text.
+  return <Text accessibilityLiveRegion="polite" {...props} />;
 }

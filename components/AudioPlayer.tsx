@@ -50,7 +50,8 @@ export function AudioPlayer({ entry }: { entry: Entry }) {
         </Tappable>
         <View
           accessible
-          role="slider"
+          // iOS has no trait for `role="slider"`, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={t('player.position')}
           aria-valuemin={0}
           aria-valuemax={Math.round(lengthMs)}

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleService, useStyleSheet } from '@ui-kitten/components';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, type Glyph } from '../components/Icon';
 import {
   AccountIcon,
@@ -21,6 +21,9 @@ const GLYPHS: Record<keyof TabRoutes, Glyph> = {
   Account: AccountIcon,
 };
 
+// iOS has no trait for `role="tab"`, so VoiceOver would read it as static text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyleSheet(themedStyles);
@@ -35,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Tappable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             style={styles.tab}
             onPress={() => {

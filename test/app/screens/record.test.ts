@@ -1,6 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
-import { fillField, pressButton } from '../../support/app/interactions';
+import {
+  fillField,
+  performAccessibilityAction,
+  pressButton,
+} from '../../support/app/interactions';
 import { advanceTimers, renderApp } from '../../support/app/renderApp';
 import { fakeServer } from '../../support/phone/fakeServer';
 
@@ -34,6 +38,29 @@ it('announces the pause when a call stops the recorder', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     expect.stringContaining('perhaps for a call'),
   );
+});
+
+it('renders a warning as a live region for TalkBack', async () => {
+  await recordSeconds(5, -70);
+
+  expect(screen.getByText(/We can’t hear you/)).toHaveProp(
+    'accessibilityLiveRegion',
+    'polite',
+  );
+});
+
+it('warns when 15 s remain', async () => {
+  await recordSeconds(105);
+
+  expect(screen.getByText(/Nearly there/)).toBeOnTheScreen();
+});
+
+it('seeks through the "increment" accessibility action', async () => {
+  await recordSeconds(20);
+  await pressButton('Stop');
+  await performAccessibilityAction(screen.getByRole('adjustable'), 'increment');
+
+  expect(screen.getByText('0:05 / 0:20')).toBeOnTheScreen();
 });
 
 it('warns after several seconds with no sound', async () => {

@@ -1,17 +1,16 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { advanceTimers } from './renderApp';
 
-async function pressByRole(role, name, container = screen) {
-  await fireEventAsync.press(container.getByRole(role, { name }));
+export async function pressButton(name, container = screen) {
+  await fireEventAsync.press(container.getByRole('button', { name }));
   await advanceTimers();
 }
 
-export const pressButton = name => pressByRole('button', name);
-
 export const pressDialogButton = (dialogTitle, name) =>
-  pressByRole('button', name, within(screen.getByLabelText(dialogTitle)));
+  pressButton(name, within(screen.getByLabelText(dialogTitle)));
 
-export const openTab = name => pressByRole('tab', name);
+/** The Jest preset renders for iOS, where a tab has the button role. */
+export const openTab = name => pressButton(name);
 
 export function fillField(label, text) {
   const input = screen
