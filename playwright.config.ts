@@ -13,7 +13,7 @@ export default defineConfig({
   outputDir: '.local/playwright',
   fullyParallel: true,
   // Each worker runs a browser and adds Functions emulator processes.
-  workers: Math.min(availableParallelism() - 1, 3) || 1,
+  workers: Math.max(1, Math.min(availableParallelism() - 1, 3)),
   timeout: 120_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -10,10 +10,14 @@ script(async () => {
     basePort: basePortOr(TEST_BASE_PORT),
   });
   try {
-    return command
-      ? await run(command, ...args)
-      : (await run('jest')) ||
-          (await run('playwright', 'test', '--project=app'));
+    if (command) {
+      return await run(command, ...args);
+    }
+    const jestExitCode = await run('jest');
+    if (jestExitCode !== 0) {
+      return jestExitCode;
+    }
+    return await run('playwright', 'test', '--project=app');
   } finally {
     await stop();
   }

@@ -76,7 +76,9 @@ export async function openTakes(store: KeyValueStore, files: AudioFiles) {
     const byteCount = await files.size(file);
     partSizeCache.set(file, byteCount);
     const durationMs =
-      byteCount && (countedMs ?? finishedLengthMs(await files.read(file)));
+      byteCount === 0
+        ? 0
+        : (countedMs ?? finishedLengthMs(await files.read(file)));
     await change(id, ({ parts }) => ({
       openFile: null,
       parts: durationMs > 0 ? [...parts, { file, durationMs }] : parts,

@@ -30,7 +30,7 @@ it.each([
       { timeout: 10_000 },
     );
 
-    const hasButton = name => app.queryByRole('button', { name });
+    const hasButton = name => app.queryByRole('button', { name }) !== null;
     expect(['Apple', 'Google'].filter(hasButton)).toEqual(providers);
     expect(require('react-native-bootsplash').hide).toHaveBeenCalled();
     await app.unmountAsync();

@@ -13,7 +13,7 @@ test.beforeEach(({ app, user }) => app.signIn(user));
 
 test('check 2: full debrief flow', async ({ app, user }) => {
   await app.recordTake(40);
-  await app.getButton('Analyse').dblclick();
+  await app.pressButton('Analyse');
 
   await expect(app.getSection('Summary')).toContainText('Acme');
   await expect(app.getSection('Weak spots')).toContainText('I rambled');
@@ -26,6 +26,16 @@ test('check 2: full debrief flow', async ({ app, user }) => {
   expect(await user.listDocuments('debriefs')).toMatchObject([
     { status: 'ready' },
   ]);
+});
+
+test('a double tap on Analyse charges once', async ({ app, user }) => {
+  await app.recordTake(11);
+  await app.getButton('Analyse').dblclick();
+
+  await expect
+    .poll(() => user.listDocuments('debriefs'))
+    .toMatchObject([{ status: 'ready' }]);
+  expect(await listLedgerReasons(user)).toEqual(['debrief', 'free_grant']);
 });
 
 test('check 8: offline queue', async ({ app, user, context }) => {

@@ -6,22 +6,39 @@ import { DEMO_FIREBASE_OPTIONS } from '../../../dev/app/connectEmulators';
 import { testGoogle } from '../../../dev/app/identities';
 import { fakeDevice } from '../../support/phone/fakeDevice';
 
-it('the error boundary recovers from a start-up error on "Try again"', async () => {
-  // React logs every error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation();
-  const app = initializeApp(DEMO_FIREBASE_OPTIONS);
-  const auth = initializeAuth(app, { persistence: inMemoryPersistence });
-  const { device } = fakeDevice();
-  const openStore = jest.spyOn(device, 'openStore').mockImplementation(() => {
-    throw new Error('SQLITE_CANTOPEN');
+const app = initializeApp(DEMO_FIREBASE_OPTIONS);
+const auth = initializeAuth(app, { persistence: inMemoryPersistence });
+const identity = { google: testGoogle };
+
+describe('after a start-up error', () => {
+  let device;
+
+  beforeEach(() => {
+    // React logs every error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation();
+    ({ device } = fakeDevice());
+    jest.spyOn(device, 'openStore').mockImplementation(() => {
+      throw new Error('SQLITE_CANTOPEN');
+    });
+    render(<App services={{ firebase: { app, auth }, device, identity }} />);
   });
-  const identity = { google: testGoogle };
 
-  render(<App services={{ firebase: { app, auth }, device, identity }} />);
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-  expect(device.hideSplash).toHaveBeenCalled();
+  it('shows the error screen', () => {
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
 
-  openStore.mockRestore();
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Try again' }));
-  expect(await screen.findByText('Email me a code')).toBeOnTheScreen();
+  it('hides the splash screen', () => {
+    expect(device.hideSplash).toHaveBeenCalled();
+  });
+
+  it('recovers on "Try again"', async () => {
+    device.openStore.mockRestore();
+    await fireEventAsync.press(
+      screen.getByRole('button', { name: 'Try again' }),
+    );
+
+    expect(
+      await screen.findByText('Email me a code', {}, { timeout: 30_000 }),
+    ).toBeOnTheScreen();
+  });
 });

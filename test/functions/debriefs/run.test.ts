@@ -25,9 +25,15 @@ beforeEach(async () => {
 });
 
 /** Polls the debrief until it has `expectedStatus`, and returns it. */
-async function waitForStatus(expectedStatus) {
+async function waitForStatus(expectedStatus, timeoutMs = 20_000) {
+  const deadline = Date.now() + timeoutMs;
   let document = await debrief.get();
   while (document.status !== expectedStatus) {
+    if (Date.now() > deadline) {
+      throw new Error(
+        `Expected status "${expectedStatus}" within ${timeoutMs} ms, but it is "${document.status}".`,
+      );
+    }
     document = await debrief.get();
   }
   return document;
